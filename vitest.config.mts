@@ -8,6 +8,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'], ...slowMachine } },
       { test: { name: 'backend', include: ['backend/**/*.test.ts'], ...slowMachine } },
+      { test: { name: 'bench', include: ['bench/**/*.test.ts'], ...slowMachine } },
       {
         // Platform-free app code. Screens (*.test.tsx) run under jest-expo.
         test: { name: 'frontend', include: ['frontend/**/*.test.ts'], ...slowMachine },
