@@ -11,6 +11,7 @@ export interface Mastery {
   /** Sessions that drilled the technique: in all, and since it was last rated. */
   drilled: number;
   drilledSinceRating: number;
+  firstDrilled: PlainDate | null;
   lastDrilled: PlainDate | null;
   /** The level at the end of each day that may have changed it, oldest first. */
   history: { date: PlainDate; level: number }[];
@@ -41,7 +42,15 @@ export function trackMastery({ sessions, ratings }: Pick<Logbook, 'sessions' | '
   const entryFor = (id: string): Mastery => {
     let mastery = byTechnique.get(id);
     if (!mastery) {
-      mastery = { level: 0, rated: null, drilled: 0, drilledSinceRating: 0, lastDrilled: null, history: [] };
+      mastery = {
+        level: 0,
+        rated: null,
+        drilled: 0,
+        drilledSinceRating: 0,
+        firstDrilled: null,
+        lastDrilled: null,
+        history: [],
+      };
       byTechnique.set(id, mastery);
     }
     return mastery;
@@ -66,6 +75,7 @@ export function trackMastery({ sessions, ratings }: Pick<Logbook, 'sessions' | '
       const mastery = entryFor(id);
       mastery.drilled += 1;
       mastery.drilledSinceRating += 1;
+      mastery.firstDrilled ??= session.date;
       mastery.lastDrilled = session.date;
       settleLevel(mastery, session.date);
     }
