@@ -51,30 +51,37 @@ export interface LogSummary {
   latestPromotion: Pick<Promotion, 'belt' | 'stripes' | 'date'> | null;
 }
 
+// A session keeps its identity until it is edited, so a save reads the rounds of only that one.
+const sessionRows = new WeakMap<Session, DayRow>();
+
+function rowOf(session: Session): DayRow {
+  let row = sessionRows.get(session);
+  if (row) return row;
+  const { date, discipline, durationMin, rounds } = session;
+  const points = sessionPoints(durationMin);
+  row = [toDayNumber(date), DISCIPLINES.indexOf(discipline), 1, durationMin, rounds.length, 0, 0, points];
+  for (const round of rounds) {
+    row[ROW.subsFor] += round.subsFor.length;
+    row[ROW.subsAgainst] += round.subsAgainst.length;
+  }
+  sessionRows.set(session, row);
+  return row;
+}
+
 function rowsOf(sessions: readonly Session[]): DayRow[] {
   const rows: DayRow[] = [];
   const latestRows: (DayRow | undefined)[] = DISCIPLINES.map(() => undefined);
-  let date = '';
-  let day = 0;
   for (const session of sessions) {
-    if (session.date !== date) {
-      date = session.date;
-      day = toDayNumber(date);
-    }
-    const discipline = DISCIPLINES.indexOf(session.discipline);
-    let row = latestRows[discipline];
-    if (row?.[ROW.day] !== day) {
-      row = latestRows[discipline] = [day, discipline, 0, 0, 0, 0, 0, 0];
-      rows.push(row);
-    }
-    row[ROW.sessions] += 1;
-    row[ROW.minutes] += session.durationMin;
-    row[ROW.points] += sessionPoints(session.durationMin);
-    row[ROW.rounds] += session.rounds.length;
-    for (const round of session.rounds) {
-      row[ROW.subsFor] += round.subsFor.length;
-      row[ROW.subsAgainst] += round.subsAgainst.length;
-    }
+    const own = rowOf(session);
+    const row = latestRows[own[ROW.discipline]];
+    if (row?.[ROW.day] === own[ROW.day]) {
+      row[ROW.sessions] += 1;
+      row[ROW.minutes] += own[ROW.minutes];
+      row[ROW.rounds] += own[ROW.rounds];
+      row[ROW.subsFor] += own[ROW.subsFor];
+      row[ROW.subsAgainst] += own[ROW.subsAgainst];
+      row[ROW.points] += own[ROW.points];
+    } else rows.push((latestRows[own[ROW.discipline]] = [...own]));
   }
   return rows.reverse();
 }
