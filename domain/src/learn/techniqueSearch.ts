@@ -18,6 +18,9 @@ function foldName(name: string): FoldedName {
   return { words, joined: words.join('') };
 }
 
+/** The same for every spelling of one name. */
+export const techniqueNameKey = (name: string): string => foldName(name).joined;
+
 // Folding costs far more than comparing, and search runs on every keystroke.
 const foldedNames = new WeakMap<Named, FoldedName[]>();
 
