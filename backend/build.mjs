@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', previewWorker: 'src/services/transfer/previewJob.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -3,6 +3,7 @@ import { absorbTechnique } from '../learn/absorbTechnique';
 import type { PlainDate } from '../shared/calendar';
 import type { Goal, Logbook, Rating, Session } from './logbook';
 import { partnerKey, type Partner } from './partners';
+import { techniquesNamedIn } from './techniquesNamed';
 
 export interface PartnerUse {
   key: string;
@@ -42,16 +43,11 @@ export function renamePartner(sessions: readonly Session[], key: string, renamed
     }));
 }
 
-const techniquesIn = ({ techniqueIds, rounds }: Session) => [
-  ...techniqueIds,
-  ...rounds.flatMap(({ subsFor, subsAgainst }) => [...subsFor, ...subsAgainst]),
-];
-
 /** For each technique, how many sessions name it as a drill or a submission. */
 export function techniqueUses(sessions: readonly Session[]): Map<string, number> {
   const uses = new Map<string, number>();
   for (const session of sessions) {
-    for (const id of new Set(techniquesIn(session))) uses.set(id, (uses.get(id) ?? 0) + 1);
+    for (const id of new Set(techniquesNamedIn(session))) uses.set(id, (uses.get(id) ?? 0) + 1);
   }
   return uses;
 }
@@ -76,7 +72,7 @@ export function mergeTechniques(
       .map((item) => ({ ...item, techniqueId: keptId }));
   return {
     sessions: log.sessions
-      .filter((session) => techniquesIn(session).includes(duplicate.id))
+      .filter((session) => techniquesNamedIn(session).includes(duplicate.id))
       .map((session) => ({
         ...session,
         techniqueIds: [...new Set(follow(session.techniqueIds))],

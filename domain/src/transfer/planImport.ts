@@ -25,7 +25,8 @@ interface DeviceLog {
 
 // Every match has the same date and duration. Among like rows, the most alike is the one in the log.
 const slot = (session: SessionContent) => `${session.date} ${session.durationMin}`;
-const style = (session: SessionContent) => `${slot(session)} ${session.discipline} ${session.giType} ${session.kind}`;
+const style = (session: SessionContent) =>
+  `${slot(session)} ${session.discipline} ${session.giType} ${session.kind}`;
 const wording = (session: SessionContent) => `${style(session)} ${session.rounds.length} ${session.notes}`;
 
 /** Pairs rows with logged sessions one for one, and gives the rows that found a pair. */
@@ -45,7 +46,10 @@ function matchRows(rows: readonly PlannedRow[], logged: readonly SessionContent[
 }
 
 /** The server calls a technique new if it has not been synced yet. This finds the device's id for it. */
-function knownOnDevice(techniques: readonly NewTechnique[], own: readonly NamedTechnique[]): Map<string, string> {
+function knownOnDevice(
+  techniques: readonly NewTechnique[],
+  own: readonly NamedTechnique[],
+): Map<string, string> {
   const idsByName = indexByName(own);
   const ownIds = new Set(own.map(({ id }) => id));
   return new Map(
@@ -70,12 +74,21 @@ function replaceTechniques(session: SessionBody, replacements: ReadonlyMap<strin
 }
 
 /** What saving a preview would add to the log on this device, taking only the given activity types. */
-export function planImport(preview: ImportPreview, activities: ReadonlySet<string>, log: DeviceLog): ImportPlan {
+export function planImport(
+  preview: ImportPreview,
+  activities: ReadonlySet<string>,
+  log: DeviceLog,
+): ImportPlan {
   const replacements = knownOnDevice(preview.techniques, log.ownTechniques);
   const rows = preview.sessions.flatMap((session, index) => {
     const source = preview.sources[index];
     if (!source || !activities.has(source.activity)) return [];
-    return [{ row: source.row, session: replacements.size > 0 ? replaceTechniques(session, replacements) : session }];
+    return [
+      {
+        row: source.row,
+        session: replacements.size > 0 ? replaceTechniques(session, replacements) : session,
+      },
+    ];
   });
 
   const matched = matchRows(rows, log.sessions);

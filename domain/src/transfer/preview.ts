@@ -31,7 +31,9 @@ export const importQuerySchema = z.object({
 const layoutSchema = z.object({
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
-  columns: z.array(z.object({ header: z.string(), samples: z.array(z.string()), field: fieldSchema.nullable() })),
+  columns: z.array(
+    z.object({ header: z.string(), samples: z.array(z.string()), field: fieldSchema.nullable() }),
+  ),
 });
 
 const rowNoteShape = { row: z.number(), value: z.string(), activity: z.string() };

@@ -2,16 +2,12 @@ import { starterTechniques } from '../learn/catalogue';
 import type { Technique } from '../learn/technique';
 import { techniqueNameKey } from '../learn/techniqueSearch';
 import titles from '../learn/text/en/titles.json';
-import { UNSPECIFIED_TECHNIQUE_ID } from '../learn/vocabulary';
 import { escapeName, splitEscaped, unescapeName } from './cells/lists';
 
 export type NamedTechnique = Pick<Technique, 'id' | 'title' | 'aliases'>;
 
 /** Files name these in English, so that an export imports back under any language setting. */
-const BUILT_IN: readonly NamedTechnique[] = [
-  { id: UNSPECIFIED_TECHNIQUE_ID, title: 'Unspecified', aliases: [] },
-  ...starterTechniques(titles),
-];
+const BUILT_IN: readonly NamedTechnique[] = starterTechniques(titles);
 
 const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -44,5 +40,7 @@ export function labelTechniques(own: readonly NamedTechnique[]): (id: string) =>
 
 export function parseLabel(label: string): { title: string; id?: string } {
   const [title = '', id = '', ...rest] = splitEscaped(label, '#');
-  return ID.test(id) && rest.length === 0 ? { title: unescapeName(title), id } : { title: unescapeName(label) };
+  return ID.test(id) && rest.length === 0
+    ? { title: unescapeName(title), id }
+    : { title: unescapeName(label) };
 }

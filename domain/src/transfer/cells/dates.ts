@@ -8,9 +8,7 @@ type Triple = readonly [string, string, string];
 
 /** A date as its cell spells it. Only `numbers` needs to know the order of its parts. */
 export type WrittenDate =
-  | { form: 'plain' | 'serial'; date: PlainDate }
-  | { form: 'numbers'; parts: Triple }
-  | { form: 'yearless' };
+  { form: 'plain' | 'serial'; date: PlainDate } | { form: 'numbers'; parts: Triple } | { form: 'yearless' };
 
 const LONGEST_DATE = 100;
 const SERIAL_EPOCH = '1899-12-30';
@@ -53,7 +51,9 @@ export function parseDate(cell: string): WrittenDate | null {
     if (rest.length > 0 && !/^\D*\d+\D+\d+\D+\d+\D+\d\d?\.\d\d(\.\d\d)?\D*$/.test(text)) return null;
     if (lastMonthIn(/\d\D+\d+\D+\d/.exec(text)?.[0] ?? '')) return null;
     if (first.length === 4) return plain(dateFrom(first, second, third));
-    return first.length <= 2 && second.length <= 2 ? { form: 'numbers', parts: [first, second, third] } : null;
+    return first.length <= 2 && second.length <= 2
+      ? { form: 'numbers', parts: [first, second, third] }
+      : null;
   }
 
   const month = lastMonthIn(text.replace(/\D*$/, second === undefined ? '$&' : ''));

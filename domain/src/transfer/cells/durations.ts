@@ -49,7 +49,10 @@ export function parseDuration(cell: string): WrittenDuration | null {
   if (cell.length > LONGEST_DURATION) return null;
   const text = foldText(cell)
     .replace(/^(?:~|ca\.?|about|approx\.?) ?/, '')
-    .replace(/ ?([¼½¾])| (1\/2)/, (_all, sign?: string, typed?: string) => FRACTIONS[sign ?? typed ?? ''] ?? '');
+    .replace(
+      / ?([¼½¾])| (1\/2)/,
+      (_all, sign?: string, typed?: string) => FRACTIONS[sign ?? typed ?? ''] ?? '',
+    );
 
   // "5,400" is 5.4 hours or 5,400 seconds.
   const [, thousands, ones, decimals] = /^([1-9]\d?)[.,' ](\d{3})(?:[.,](\d+))?$/.exec(text) ?? [];

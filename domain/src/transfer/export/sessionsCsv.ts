@@ -46,7 +46,10 @@ const KINDS: Record<SessionKind, string> = {
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** One row a session, oldest first. */
-export function sessionsToCsv(sessions: readonly Session[], ownTechniques: readonly NamedTechnique[]): string {
+export function sessionsToCsv(
+  sessions: readonly Session[],
+  ownTechniques: readonly NamedTechnique[],
+): string {
   const labelOf = labelTechniques(ownTechniques);
   const data = [...sessions]
     .sort((a, b) => newestFirst(b, a))

@@ -27,7 +27,11 @@ export function settleDateOrder(columns: Columns, chosen: DateOrder | undefined)
   if (distinct(0) < distinct(2) && dates.some(({ parts }) => dateInOrder(parts, 'ymd'))) orders.push('ymd');
 
   const examples = dates
-    .map(({ row, value, parts }) => ({ row, value, readings: orders.map((order) => dateInOrder(parts, order)) }))
+    .map(({ row, value, parts }) => ({
+      row,
+      value,
+      readings: orders.map((order) => dateInOrder(parts, order)),
+    }))
     .filter(({ readings }) => new Set(readings).size > 1);
   const example = examples.find(({ readings }) => readings.every(Boolean)) ?? examples[0];
   if (!example) return orders[0] ?? null;
@@ -42,5 +46,8 @@ export function readDate(columns: Columns, row: Row, order: DateOrder | null): P
   const cell = dateCell(columns, row);
   if (!cell) return new RowProblem('missing_date');
   const written = parseDate(cell);
-  return resolveDate(written, order) ?? new RowProblem(written?.form === 'yearless' ? 'missing_year' : 'invalid_date', cell);
+  return (
+    resolveDate(written, order) ??
+    new RowProblem(written?.form === 'yearless' ? 'missing_year' : 'invalid_date', cell)
+  );
 }

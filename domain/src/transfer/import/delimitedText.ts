@@ -4,7 +4,8 @@ import { ImportRefusal } from './refusal';
 import { HEADER_SEARCH_ROWS, isBlank, locateHeader, type Row, type Sheet } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 200_000;
+/** How much of a file's start shows what kind of table it is. */
+export const SAMPLE_LENGTH = 200_000;
 
 function parseRows(text: string, delimiter: string, maxRows: number) {
   // Splitting at \n also reads a file that mixes it with \r\n. The \r stays on the last cell.
@@ -27,7 +28,7 @@ function parseRows(text: string, delimiter: string, maxRows: number) {
 }
 
 /** Title rows and decimal commas mislead a count of separators, so take the one that reveals a header. */
-function chooseDelimiter(text: string): string | undefined {
+export function chooseDelimiter(text: string): string {
   const scores = DELIMITERS.map((delimiter) => {
     const { rows } = parseRows(text.slice(0, SAMPLE_LENGTH), delimiter, HEADER_SEARCH_ROWS);
     const header = locateHeader(rows);
@@ -36,15 +37,14 @@ function chooseDelimiter(text: string): string | undefined {
     return header.score + 0.1 / widths.size;
   });
   const best = Math.max(...scores);
-  return best < 0 ? undefined : DELIMITERS[scores.indexOf(best)];
+  const delimiter = DELIMITERS[scores.indexOf(best)];
+  if (best < 0 || !delimiter) throw new ImportRefusal(text.trim() ? 'not_a_table' : 'empty_file');
+  return delimiter;
 }
 
 /** Reads CSV, TSV and their kin. */
 export function parseDelimitedText(text: string): Sheet {
-  if (!text.trim()) throw new ImportRefusal('empty_file');
   const delimiter = chooseDelimiter(text);
-  if (!delimiter) throw new ImportRefusal('not_a_table');
-
   const maxRows = IMPORT_LIMITS.rows + HEADER_SEARCH_ROWS;
   const { rows, brokenRow } = parseRows(text, delimiter, maxRows);
   // An open quote swallows the rows after it, so nothing past it can be trusted.

@@ -22,14 +22,20 @@ function readMoment(cell: string, order: DateOrder | null) {
 function minutesFromTimes(startCell: string, endCell: string, order: DateOrder | null): number | null {
   const [start, end] = [readMoment(startCell, order), readMoment(endCell, order)];
   if (!start || !end) return null;
-  return minutesBetween(start.time, end.time, start.date && end.date ? daysBetween(start.date, end.date) : undefined);
+  return minutesBetween(
+    start.time,
+    end.time,
+    start.date && end.date ? daysBetween(start.date, end.date) : undefined,
+  );
 }
 
 function inRange(minutes: number | null, value: string): number | RowProblem {
   if (minutes === null || Number.isNaN(minutes)) return new RowProblem('invalid_duration', value);
   // Thirty seconds must round up even where sixtieths leave it a hair short.
   const rounded = Math.round(minutes + 1e-9);
-  return rounded >= 1 && rounded <= SESSION_LIMITS.minutes ? rounded : new RowProblem('duration_range', value);
+  return rounded >= 1 && rounded <= SESSION_LIMITS.minutes
+    ? rounded
+    : new RowProblem('duration_range', value);
 }
 
 export function readDuration(
@@ -50,7 +56,8 @@ export function readDuration(
   const value = `${hours} ${cell}`.trim();
   if (!written || !extra) return new RowProblem('invalid_duration', value);
   const minutes = minutesOf(written, written.form === 'pair' ? reading.pairs : reading.numbers);
-  const isDoubtful = written.form === 'number' && reading.isInferred && written.amount <= SESSION_LIMITS.minutes;
+  const isDoubtful =
+    written.form === 'number' && reading.isInferred && written.amount <= SESSION_LIMITS.minutes;
   if (isDoubtful && minutes > 0 && minutes < SHORTEST_INFERRED_MINUTES) {
     return new RowProblem('unclear_duration', value);
   }

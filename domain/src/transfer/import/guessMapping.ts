@@ -32,7 +32,8 @@ const holdsDurations = (column: Column) => share(column, parseDuration) >= 0.5;
 
 /** A column called "Type" is used for the art, for gi or no-gi, and for the kind of session alike. */
 function fieldsForType(column: Column): ImportField[] {
-  const named = (find: (words: string) => unknown) => share(column, (cell) => find(toWords(cell.slice(0, 200))));
+  const named = (find: (words: string) => unknown) =>
+    share(column, (cell) => find(toWords(cell.slice(0, 200))));
   const [sports, gi, kinds] = [
     named((words) => findDiscipline(words) ?? findOtherSport(words) === 'unrelated'),
     named(findGiType),
@@ -51,14 +52,12 @@ function isSplitDuration(hours: Column, minutes: Column): boolean {
 }
 
 export function guessMapping(table: Table): Mapping {
-  const columns = table.headers.map(
-    (header, index): Column => ({
-      header,
-      meaning: meaningOfHeader(header),
-      samples: sampleColumn(table, index, SAMPLE_SIZE),
-      field: null,
-    }),
-  );
+  const columns = table.headers.map((header, index): Column => ({
+    header,
+    meaning: meaningOfHeader(header),
+    samples: sampleColumn(table, index, SAMPLE_SIZE),
+    field: null,
+  }));
   const has = (field: ImportField) => columns.some((column) => column.field === field);
   const free = (meaning: HeaderMeaning | undefined) =>
     columns.filter((column) => column.meaning === meaning && !column.field);
@@ -83,7 +82,8 @@ export function guessMapping(table: Table): Mapping {
   assign('duration', minutes ? [minutes] : durations.filter(holdsDurations));
   if (free('end').length > 0) assign('start', free('time'));
   if (has('start')) assign('end', free('end'));
-  if (!has('end')) assign('duration', [...free('time').filter(holdsDurations), ...durations, ...free('time')]);
+  if (!has('end'))
+    assign('duration', [...free('time').filter(holdsDurations), ...durations, ...free('time')]);
 
   for (const column of free('notes')) column.field = 'notes';
   for (const field of [
@@ -103,6 +103,7 @@ export function guessMapping(table: Table): Mapping {
   ] as const) {
     assign(field, free(field));
   }
-  for (const column of free('type')) column.field = fieldsForType(column).find((field) => !has(field)) ?? null;
+  for (const column of free('type'))
+    column.field = fieldsForType(column).find((field) => !has(field)) ?? null;
   return columns.map(({ field }) => field);
 }

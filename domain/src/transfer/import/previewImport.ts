@@ -27,7 +27,12 @@ function chooseSheet(sheets: readonly Sheet[], name: string | undefined): Sheet 
   if (name !== undefined && !byName) throw new ImportRefusal('unknown_sheet');
   const scoring = (least: number) =>
     sheets.find(({ rows }) => rows.length > 1 && (locateHeader(rows)?.score ?? -1) >= least);
-  return byName ?? scoring(4) ?? scoring(0) ?? sheets.find(({ rows }) => rows.length > 0) ?? { name: null, rows: [] };
+  return (
+    byName ??
+    scoring(4) ??
+    scoring(0) ??
+    sheets.find(({ rows }) => rows.length > 0) ?? { name: null, rows: [] }
+  );
 }
 
 function missingFields(columns: Columns): ImportField[] {
@@ -59,13 +64,16 @@ function readRows(reading: Reading, now: number) {
     }
     const { content } = read;
     details += content.rounds.length + techniquesNamedIn(content).length;
-    if (details > IMPORT_LIMITS.details) throw new ImportRefusal('too_much_detail', { limit: IMPORT_LIMITS.details });
+    if (details > IMPORT_LIMITS.details)
+      throw new ImportRefusal('too_much_detail', { limit: IMPORT_LIMITS.details });
 
     // Stamped with its own day, a session stays behind that day's ratings and in the file's order.
     const createdAt = read.loggedAt ?? new Date(Date.parse(content.date) + row.number).toISOString();
     found.sessions.push({ ...content, createdAt, updatedAt, deleted: false, ancestors: [] });
     found.sources.push(source);
-    found.warnings.push(...read.warnings.map(({ code, value }) => ({ ...source, code, value: excerpt(value) })));
+    found.warnings.push(
+      ...read.warnings.map(({ code, value }) => ({ ...source, code, value: excerpt(value) })),
+    );
     const seen = activities.get(source.activity);
     activities.set(source.activity, {
       name: source.activity,
@@ -77,7 +85,11 @@ function readRows(reading: Reading, now: number) {
 }
 
 /** Turns sheets of cells into session bodies, or throws an `ImportRefusal`. */
-export function previewImport(sheets: readonly Sheet[], options: ImportOptions, context: ImportContext): ImportPreview {
+export function previewImport(
+  sheets: readonly Sheet[],
+  options: ImportOptions,
+  context: ImportContext,
+): ImportPreview {
   const sheet = chooseSheet(sheets, options.sheet);
   const table = toTable(sheet);
   const mapping = options.mapping ?? guessMapping(table);
@@ -109,7 +121,9 @@ export function previewImport(sheets: readonly Sheet[], options: ImportOptions, 
     };
   } catch (error) {
     // The right answer to a question may be that it is about the wrong column.
-    throw error instanceof ImportRefusal ? new ImportRefusal(error.code, { ...error.details, layout }) : error;
+    throw error instanceof ImportRefusal
+      ? new ImportRefusal(error.code, { ...error.details, layout })
+      : error;
   }
 
   const found = readRows(reading, context.now);

@@ -50,7 +50,10 @@ export function readSession(reading: Reading, row: Row): ReadRow | RowProblem {
 
   const warnings: ReadRow['warnings'] = [];
   const warn: Warn = (code, field) =>
-    warnings.push({ code, value: [columns.header(field), columns.text(row, field)].filter(Boolean).join(': ') });
+    warnings.push({
+      code,
+      value: [columns.header(field), columns.text(row, field)].filter(Boolean).join(': '),
+    });
   const effort = columns.text(row, 'intensity');
   const intensity = effort ? parseIntensity(effort, reading.intensityScale) : null;
   if (effort && intensity === null) warn('unread_intensity', 'intensity');
@@ -58,7 +61,11 @@ export function readSession(reading: Reading, row: Row): ReadRow | RowProblem {
   if (drilled instanceof RowProblem) return drilled;
   const rounds = readRounds(columns, row, warn);
   if (rounds instanceof RowProblem) return rounds;
-  const notes = readNotes(columns, row, warnings.map(({ value }) => value));
+  const notes = readNotes(
+    columns,
+    row,
+    warnings.map(({ value }) => value),
+  );
   if (notes.length > SESSION_LIMITS.notes) return new RowProblem('notes_too_long', notes);
 
   const { isCombat, ...labels } = readLabels(columns, row, reading.discipline);

@@ -64,7 +64,8 @@ export function toTable({ rows }: Sheet): Table {
   // Sheets pasted one below another repeat their header.
   const repeatsHeader = ({ cells }: Row) => headers?.every((text, at) => (cells[at] ?? '').trim() === text);
   const body = rows.slice(header.index + 1).filter((row) => !repeatsHeader(row));
-  if (body.length > IMPORT_LIMITS.rows) throw new ImportRefusal('too_many_rows', { limit: IMPORT_LIMITS.rows });
+  if (body.length > IMPORT_LIMITS.rows)
+    throw new ImportRefusal('too_many_rows', { limit: IMPORT_LIMITS.rows });
 
   const width = headers?.length ?? body.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   if (width > IMPORT_LIMITS.columns) {

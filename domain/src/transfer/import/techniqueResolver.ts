@@ -3,7 +3,8 @@ import { TECHNIQUE_LIMITS, UNSPECIFIED_TECHNIQUE_ID, type Category } from '../..
 import type { NewTechnique } from '../preview';
 import { indexByName, parseLabel, titleKey, type NamedTechnique } from '../techniqueNames';
 
-export const fitsAsTitle = (label: string): boolean => parseLabel(label).title.length <= TECHNIQUE_LIMITS.title;
+export const fitsAsTitle = (label: string): boolean =>
+  parseLabel(label).title.length <= TECHNIQUE_LIMITS.title;
 
 /** Turns the names in a file into ids, and makes one new technique for each name that nobody has. */
 export class TechniqueResolver {

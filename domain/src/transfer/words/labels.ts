@@ -10,7 +10,8 @@ export const findGiType = phraseFinder<GiType>({
 export const findKind = phraseFinder<SessionKind>({
   competition_prep:
     'competition, comp, tournament, fight camp, wettkampf, wettkampftraining, wettkampfvorbereitung, competición, competição, competizione, gara, wedstrijd, wedstrijdtraining, zawody',
-  open_mat: 'open mat, openmat, open mats, offene matte, tatami libre, tatami abierto, treino livre, tapis libre, otwarta mata',
+  open_mat:
+    'open mat, openmat, open mats, offene matte, tatami libre, tatami abierto, treino livre, tapis libre, otwarta mata',
   drilling: 'drilling, drill, drills, techniktraining',
   class:
     'class, lesson, seminar, private, fundamentals, kurs, unterricht, cours, clase, aula, lezione, les, zajęcia',
