@@ -21,6 +21,7 @@ function parseWithUnits(text: string): WrittenDuration | null {
     .replace(/^pt(?=\d)/, '')
     .replace(/''|["″]/g, 's')
     .replace(/['’′]/g, 'm')
+    .replace(/^(\d\d?)[., ](\d{3})(?= ?se?[ck]?\b| ?second)/, '$1$2')
     .replace(JOINING_WORDS, ' ');
   const part = /\s*(\d*[.,]?\d+)\s*(?:(\p{L}+)[.:]?)?\s*/guy;
   let [minutes, consumed, lastSize] = [0, 0, Infinity];

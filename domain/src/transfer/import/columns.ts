@@ -2,6 +2,9 @@ import type { ImportField, Mapping } from '../vocabulary';
 import { isPlaceholder } from '../words/labels';
 import type { Row, Table } from './table';
 
+/** East Asian keyboards type full-width digits and signs. */
+const narrow = (text: string) => text.replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'));
+
 /** A table's cells by field. */
 export class Columns {
   /** The file is this app's own export, whose text is kept to the letter. */
@@ -23,7 +26,12 @@ export class Columns {
   }
 
   header(field: ImportField): string {
-    return this.table.headers[this.indexes.get(field)?.[0] ?? -1] ?? '';
+    return this.headers(field)[0] ?? '';
+  }
+
+  /** The headers of a field's columns, in the order of `raw`. */
+  headers(field: ImportField): string[] {
+    return this.indexes.get(field)?.map((index) => this.table.headers[index] ?? '') ?? [];
   }
 
   /** Every cell of a field, untouched. */
@@ -35,7 +43,7 @@ export class Columns {
   text(row: Row, field: ImportField): string {
     for (const cell of this.raw(row, field)) {
       const text = cell.trim();
-      if (this.isOwnExport ? text : !isPlaceholder(text)) return text;
+      if (this.isOwnExport ? text : !isPlaceholder(text)) return this.isOwnExport ? text : narrow(text);
     }
     return '';
   }

@@ -85,13 +85,18 @@ export function guessMapping(table: Table): Mapping {
   if (!has('end'))
     assign('duration', [...free('time').filter(holdsDurations), ...durations, ...free('time')]);
 
-  for (const column of free('notes')) column.field = 'notes';
+  assign(
+    'notes',
+    free('notes').filter(({ header }) => /^not/i.test(header)),
+  );
+  // There may be one column of ticks for gi and another for no-gi.
+  for (const column of free('gi')) column.field = 'gi';
   for (const field of [
     'activity',
     'discipline',
-    'gi',
     'intensity',
     'title',
+    'notes',
     'drilled',
     'rounds',
     'partners',

@@ -1,5 +1,5 @@
 import type { SessionContent } from '../../training/session';
-import { isStriking, type Discipline } from '../../training/vocabulary';
+import { isStriking, type Discipline, type GiType } from '../../training/vocabulary';
 import type { ImportField } from '../vocabulary';
 import { YES_OR_NO, findDiscipline, findGiType, findKind, findOtherSport } from '../words/labels';
 import { toWords } from '../words/matching';
@@ -18,6 +18,15 @@ const APPLE_PREFIX = /^HKWorkoutActivityType/;
 export const activityOf = (columns: Columns, row: Row): string =>
   excerpt(columns.text(row, 'activity') || columns.text(row, 'discipline')).replace(APPLE_PREFIX, '');
 
+/** Reads "yes" or "no" under a header that says "Gi" or "No-gi". */
+function tickedGiType(columns: Columns, row: Row): GiType | undefined {
+  const answers = columns.raw(row, 'gi').map((cell) => YES_OR_NO.get(toWords(excerpt(cell))));
+  const at = answers.includes('yes') ? answers.indexOf('yes') : answers.indexOf('no');
+  if (at < 0) return undefined;
+  const asksNoGi = /^no ?gi$/.test(toWords(columns.headers('gi')[at] ?? ''));
+  return (answers[at] === 'yes') === asksNoGi ? 'nogi' : 'gi';
+}
+
 /** Each label is looked for in its own column first, then in the others: "No-gi open mat" fills two. */
 export function readLabels(columns: Columns, row: Row, usual: Discipline): Labels {
   const wordsOf = (field: ImportField) => toWords(excerpt(columns.text(row, field)));
@@ -31,9 +40,7 @@ export function readLabels(columns: Columns, row: Row, usual: Discipline): Label
   const isUsual = !activity || (sport !== 'unrelated' && (findGiType(activity) ?? findKind(activity)));
   const discipline = named ?? (isUsual ? usual : 'other');
 
-  const answer = YES_OR_NO.get(gi);
-  const isGi = (answer === 'yes') !== (toWords(columns.header('gi')).replace(' ', '') === 'nogi');
-  const giType = answer ? (isGi ? 'gi' : 'nogi') : first(findGiType, [gi, kind, activity, art, title]);
+  const giType = tickedGiType(columns, row) ?? first(findGiType, [gi, kind, activity, art, title]);
   return {
     discipline,
     giType: isStriking(discipline) && !columns.isOwnExport ? null : (giType ?? null),

@@ -1,6 +1,6 @@
 import { looksLikeDate } from '../cells/dates';
 import { IMPORT_LIMITS } from '../vocabulary';
-import { meaningOfHeader } from '../words/headers';
+import { meaningOfHeader, unitInHeader } from '../words/headers';
 import { ImportRefusal } from './refusal';
 
 export interface Row {
@@ -57,13 +57,27 @@ export function locateHeader(rows: readonly Row[]): { index: number; score: numb
   return above && filledCount(above) > 1 ? { index: first - 1, score: 1 } : { index: -1, score: 0.5 };
 }
 
+const TOTAL =
+  /^(grand )?(totals?|totale|totaal|totalt|subtotal|sum|summe|gesamt|somme|suma|soma|razem|итого|average)( \S+)?:?$/i;
+
+const isTotal = (row: Row) =>
+  TOTAL.test(row.cells.find((cell) => cell.trim())?.trim() ?? '') && !hasDate(row);
+
+/** A second header row, such as ",(min),kg". */
+const isUnitsRow = ({ cells }: Row) =>
+  cells.every((cell) => cell.length <= 20 && !/\d\d/.test(cell)) && cells.some(unitInHeader);
+
 export function toTable({ rows }: Sheet): Table {
   const header = locateHeader(rows);
   if (!header) throw new ImportRefusal(rows.length === 0 ? 'empty_file' : 'not_a_table');
   const headers = rows[header.index]?.cells.map((cell) => cell.trim());
   // Sheets pasted one below another repeat their header.
   const repeatsHeader = ({ cells }: Row) => headers?.every((text, at) => (cells[at] ?? '').trim() === text);
-  const body = rows.slice(header.index + 1).filter((row) => !repeatsHeader(row));
+  const below = rows[header.index + 1];
+  const units = headers && below && isUnitsRow(below) ? below : undefined;
+  const body = rows
+    .slice(header.index + 1)
+    .filter((row) => row !== units && !repeatsHeader(row) && !isTotal(row));
   if (body.length > IMPORT_LIMITS.rows)
     throw new ImportRefusal('too_many_rows', { limit: IMPORT_LIMITS.rows });
 
@@ -71,5 +85,9 @@ export function toTable({ rows }: Sheet): Table {
   if (width > IMPORT_LIMITS.columns) {
     throw new ImportRefusal('too_many_columns', { limit: IMPORT_LIMITS.columns });
   }
-  return { headers: headers ?? Array<string>(width).fill(''), rows: body };
+  const withUnit = (text: string, at: number) => {
+    const unit = units?.cells[at]?.replace(/[()[\]]/g, '').trim();
+    return unit ? `${text} (${unit})` : text;
+  };
+  return { headers: headers?.map(withUnit) ?? Array<string>(width).fill(''), rows: body };
 }

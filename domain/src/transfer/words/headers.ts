@@ -17,7 +17,7 @@ const HEADERS = dictionary<HeaderMeaning>({
     'activity, activity type, workout type, workout activity type, exercise, exercise type, sport, sport type, aktivität, aktivitätstyp, aktivitätsart, sportart, activité, type activité, actividad, tipo actividad, deporte, atividade, tipo atividade, esporte, desporto, attività, tipo attività, activiteit, activiteitstype, aktivitet, aktivitetstyp, aktivitetstype, laji, aktywność, typ aktywności, вид спорта, тип занятия',
   discipline:
     'discipline, martial art, disziplin, kampfsport, disciplina, modalidad, modalidade, arte marcial, art martial, dyscyplina, дисциплина',
-  gi: 'gi, gi type, gi no gi, gi nogi, gi or no gi, gi or nogi, kimono, quimono, uniform, attire, ги',
+  gi: 'gi, no gi, nogi, gi type, gi no gi, gi nogi, gi or no gi, gi or nogi, kimono, quimono, uniform, attire, ги',
   kind: 'kind, class type, format',
   type: 'type, style, category, class, art, typ, stil, kategorie, trainingsart, catégorie, cours, tipo, estilo, categoria, clase, aula, stile, soort, tyyppi, rodzaj, тип, вид',
   intensity:
@@ -76,5 +76,7 @@ export function meaningOfHeader(header: string): HeaderMeaning | undefined {
     if (meaning) return meaning;
   }
   if (['session', 'training', 'workout'].includes(words)) return 'type';
-  return findInLongerHeader(words);
+  return /\b(creation|created|modified|updated|export|exported)\b/.test(words)
+    ? undefined
+    : findInLongerHeader(words);
 }
