@@ -46,7 +46,7 @@ export default defineConfig(
     files: tests,
     rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
     files: ['frontend/**/*.tsx'],
     ignores: tests,
@@ -69,6 +69,10 @@ export default defineConfig(
               'accessibilityLabel',
             ],
           },
+          callees: {
+            exclude: ['t', '.*field', 'format\\..*', 'router\\..*', '.*\\.run', 'set[A-Z].*', 'on[A-Z].*'],
+          },
+          'object-properties': { include: ['label', 'title', 'message', 'confirmLabel'] },
           words: { exclude: [/^[^\p{L}]*$/u] },
         },
       ],

@@ -1,0 +1,5 @@
+import { loadLater } from '@/components/ui/loadLater';
+
+export default loadLater(
+  async () => (await import('@/components/account/OnboardingScreen')).OnboardingScreen,
+);

@@ -1,0 +1,3 @@
+import { loadLater } from '@/components/ui/loadLater';
+
+export default loadLater(async () => (await import('@/components/account/CredentialsScreen')).SignInScreen);

@@ -1,0 +1,2 @@
+import './services/platform/startUp';
+import 'expo-router/entry';

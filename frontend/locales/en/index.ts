@@ -1,0 +1,17 @@
+import catalogue from '@hub/domain/learn/text/en/titles.json';
+import account from './account.json';
+import common from './common.json';
+import errors from './errors.json';
+import names from './names.json';
+import sync from './sync.json';
+import training from './training.json';
+
+export const english = {
+  account,
+  catalogue,
+  common,
+  errors,
+  names,
+  sync,
+  training,
+};

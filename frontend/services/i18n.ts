@@ -1,0 +1,22 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { english } from '@/locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React shows every value as text already.
+  interpolation: { escapeValue: false },
+  react: { useSuspense: false },
+});
