@@ -8,7 +8,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 /** Imports run one way. Types may cross, since they leave no trace at run time. */
 const layer = (files, forbidden, message) => ({
   files,
-  ignores: tests,
+  ignores: [...tests, '**/*.js'],
   rules: {
     '@typescript-eslint/no-restricted-imports': [
       'error',
