@@ -1,10 +1,9 @@
-// Synthesises the round bell: one strike to start a round, three to end it.
+// Synthesises the round bell's one strike.
 import { writeFileSync } from 'node:fs';
 import wavefile from 'wavefile';
 
 const SAMPLE_RATE = 16_000;
 const RING_SEC = 1.1;
-const STRIKE_GAP_SEC = 0.22;
 // Struck metal rings at unevenly spaced pitches, and the high ones die first. The pair at 2.1 kHz
 // beats against itself, in the range where a phone's speaker is loudest.
 const PARTIALS = [
@@ -16,7 +15,6 @@ const PARTIALS = [
 ];
 
 function strike(time) {
-  if (time < 0 || time > RING_SEC) return 0;
   const envelope = Math.min(1, time / 0.002, (RING_SEC - time) / 0.2);
   return PARTIALS.reduce(
     (sum, { hertz, level, decay }) =>
@@ -25,21 +23,9 @@ function strike(time) {
   );
 }
 
-function writeBell(name, strikes) {
-  const starts = Array.from({ length: strikes }, (_, index) => index * STRIKE_GAP_SEC);
-  const wave = Array.from({ length: Math.ceil((starts.at(-1) + RING_SEC) * SAMPLE_RATE) }, (_, sample) =>
-    starts.reduce((sum, start) => sum + strike(sample / SAMPLE_RATE - start), 0),
-  );
-  const peak = Math.max(...wave.map(Math.abs));
-  const file = new wavefile.WaveFile();
-  file.fromScratch(
-    1,
-    SAMPLE_RATE,
-    '16',
-    wave.map((value) => Math.round((value / peak) * 32_000)),
-  );
-  writeFileSync(new URL(`../frontend/assets/sounds/${name}.wav`, import.meta.url), file.toBuffer());
-}
-
-writeBell('round-start', 1);
-writeBell('round-end', 3);
+const wave = Array.from({ length: RING_SEC * SAMPLE_RATE }, (_, sample) => strike(sample / SAMPLE_RATE));
+const peak = Math.max(...wave.map(Math.abs));
+const samples = wave.map((value) => Math.round((value / peak) * 32_000));
+const file = new wavefile.WaveFile();
+file.fromScratch(1, SAMPLE_RATE, '16', samples);
+writeFileSync(new URL('../frontend/assets/sounds/bell.wav', import.meta.url), file.toBuffer());
