@@ -4,6 +4,7 @@ import common from './common.json';
 import errors from './errors.json';
 import names from './names.json';
 import sync from './sync.json';
+import tidy from './tidy.json';
 import training from './training.json';
 
 export const english = {
@@ -13,5 +14,6 @@ export const english = {
   errors,
   names,
   sync,
+  tidy,
   training,
 };
