@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { TestUser } from './server';
 
 /** A moment on the test clock's day, before the clock. */
 export const at = (time: string) => `2027-01-06T${time}:00.000Z`;
@@ -28,7 +27,10 @@ export const newSession = (fields: object = {}) => ({
 });
 
 /** Follows the cursor to the end. */
-export async function pullAll(user: Pick<TestUser, 'get'>, cursor = '') {
+export async function pullAll(
+  user: { get(path: string): Promise<{ status: number; body: any }> },
+  cursor = '',
+) {
   const pages: any[] = [];
   do {
     const { status, body } = await user.get(`/sync?cursor=${pages.at(-1)?.cursor ?? cursor}`);

@@ -37,10 +37,11 @@ export async function signIn(
   ip: string,
 ): Promise<Tokens> {
   // Both limits name the network: one on the account alone would let a stranger lock its owner out.
+  // The narrow one goes first, so that one person's blocked retries do not use up the whole gym's.
   const { perAccount, perNetwork, windowMs } = FAILED_SIGN_INS;
   const limits = [
-    { key: `sign-in ${networkOf(ip)}`, max: perNetwork, windowMs },
     { key: `sign-in ${networkOf(ip)} ${email}`, max: perAccount, windowMs },
+    { key: `sign-in ${networkOf(ip)}`, max: perNetwork, windowMs },
   ];
   for (const limit of limits) await spendAttempt(context, limit);
 

@@ -21,6 +21,12 @@ export async function changeProfile(
   change: ProfileChange,
 ): Promise<Profile> {
   if (Object.keys(change).length === 0) return readProfile(context, userId);
-  const [user] = await context.db.update(users).set(change).where(eq(users.id, userId)).returning();
+  // jsonb refuses half an emoji.
+  const city = change.city && { ...change.city, name: change.city.name.toWellFormed() };
+  const [user] = await context.db
+    .update(users)
+    .set({ ...change, city })
+    .where(eq(users.id, userId))
+    .returning();
   return toProfile(user);
 }

@@ -1,6 +1,7 @@
 import { ancestorsFrom, clampStamp, currentHeads, fingerprintOf, viewHeads } from '@hub/domain/sync/merge';
 import type { SessionBody, SessionReply } from '@hub/domain/sync/protocol';
 import type { Edit } from '@hub/domain/sync/records';
+import { SYNC_LIMITS } from '@hub/domain/sync/vocabulary';
 import type { Context } from '../../context';
 import { notFound } from '../../errors';
 import { findRecords, type Head } from '../../repositories/records';
@@ -21,11 +22,10 @@ function toEdit(body: SessionBody, heads: readonly Head[], now: number): Edit<'s
   // The plain form. Its id comes from what was sent, so that a repeat is known however late it comes.
   const edit = { ...body, createdAt, editId: '' };
   const replaced = current && body.updatedAt > current.updatedAt ? currentHeads(heads) : [];
-  const named = heads.filter((head) => body.ancestors.includes(head.editId));
   return {
     ...edit,
     editId: uuidFrom(`${body.updatedAt} ${fingerprintOf(edit)}`),
-    ancestors: ancestorsFrom([...named, ...replaced]),
+    ancestors: [...new Set([...body.ancestors, ...ancestorsFrom(replaced)])].slice(-SYNC_LIMITS.ancestors),
   };
 }
 
