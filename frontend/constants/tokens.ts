@@ -13,5 +13,13 @@ export const colors = {
 
 export type Tone = keyof typeof colors;
 
+export const beltColors = {
+  white: '#f5f5f5',
+  blue: '#3b82f6',
+  purple: '#a366f5',
+  brown: '#a5683a',
+  black: '#3d3d3d',
+} as const;
+
 /** On wide screens, content sits in a centred column of this width. */
 export const COLUMN_WIDTH = 640;

@@ -1,5 +1,6 @@
 import { MAX_MASTERY } from '../learn/vocabulary';
 import { toDayNumber, toPlainDate, type DayNumber, type PlainDate } from '../shared/calendar';
+import { compareText } from '../shared/text';
 import type { MasteryMap } from './mastery';
 import type { Sparring } from './sparring';
 import { streakOf } from './streak';
@@ -105,4 +106,17 @@ export function badgesOf({ summary, mastery, sparring }: BadgeSources, calendar:
       return { code, measure, target, value, earnedOn: day === undefined ? null : toPlainDate(day) };
     }),
   );
+}
+
+/** The earned ones, latest first, and the locked ones, nearest first. A striker is not set submissions to land. */
+export function shelveBadges(badges: readonly Badge[], withSubs: boolean) {
+  const share = ({ value, target }: Badge) => value / target;
+  return {
+    earned: badges
+      .filter(({ earnedOn }) => earnedOn)
+      .sort((a, b) => compareText(b.earnedOn ?? '', a.earnedOn ?? '')),
+    locked: badges
+      .filter(({ earnedOn, measure }) => !earnedOn && (withSubs || measure !== 'subs'))
+      .sort((a, b) => share(b) - share(a)),
+  };
 }

@@ -23,6 +23,8 @@ export interface GoalProgress extends GoalTally {
   daysLeft: number;
 }
 
+export const isFinished = ({ status }: GoalProgress): boolean => status === 'met' || status === 'missed';
+
 // Hours are added up as whole minutes, so that no rounding decides whether a goal is met.
 const unitsPerValue = (metric: GoalMetric) => (metric === 'hours' ? 60 : 1);
 

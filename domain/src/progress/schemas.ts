@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { rankSchema } from '../account/profile';
 import { MAX_MASTERY } from '../learn/vocabulary';
 import { idSchema, plainDateSchema } from '../shared/fields';
-import { DEFAULT_SETTINGS, GOAL_METRICS } from './vocabulary';
+import { DEFAULT_SETTINGS, GOAL_METRICS, MAX_WEEKLY_TARGET } from './vocabulary';
 
 export const goalContentSchema = z
   .object({
@@ -28,7 +28,7 @@ export const promotionContentSchema = rankSchema.extend({ date: plainDateSchema 
 export const trainingSettingsSchema = z.object({
   /** 0 is Sunday. Null follows the device's locale. */
   weekStart: z.number().int().min(0).max(6).nullable().default(DEFAULT_SETTINGS.weekStart),
-  weeklyTarget: z.number().int().min(1).max(21).default(DEFAULT_SETTINGS.weeklyTarget),
+  weeklyTarget: z.number().int().min(1).max(MAX_WEEKLY_TARGET).default(DEFAULT_SETTINGS.weeklyTarget),
   /** Hours trained before the log began. */
   priorHours: z.number().min(0).max(100_000).default(DEFAULT_SETTINGS.priorHours),
 });

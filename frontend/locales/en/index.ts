@@ -3,6 +3,7 @@ import account from './account.json';
 import common from './common.json';
 import errors from './errors.json';
 import names from './names.json';
+import progress from './progress.json';
 import sync from './sync.json';
 import tidy from './tidy.json';
 import training from './training.json';
@@ -13,6 +14,7 @@ export const english = {
   common,
   errors,
   names,
+  progress,
   sync,
   tidy,
   training,

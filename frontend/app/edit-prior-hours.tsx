@@ -1,0 +1,5 @@
+import { logScreen } from '@/components/shell/logScreen';
+
+export default logScreen(
+  async () => (await import('@/components/progress/journey/EditPriorHoursScreen')).EditPriorHoursScreen,
+);
