@@ -117,6 +117,6 @@ export function shelveBadges(badges: readonly Badge[], withSubs: boolean) {
       .sort((a, b) => compareText(b.earnedOn ?? '', a.earnedOn ?? '')),
     locked: badges
       .filter(({ earnedOn, measure }) => !earnedOn && (withSubs || measure !== 'subs'))
-      .sort((a, b) => share(b) - share(a)),
+      .sort((a, b) => share(b) - share(a) || a.target - b.target),
   };
 }

@@ -4,7 +4,7 @@ import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { colors, type Tone } from '@/constants/tokens';
 import type { Frame } from './Plot';
 
-/** gifted-charts leaves this much room above its top value. */
+/** Room above the top value, so that a point there is whole. */
 const HEADROOM = 10;
 const BAR_SHARE = 0.72;
 const PAIR_GAP = 2;
@@ -15,6 +15,7 @@ const bare = ({ width, height, top }: Frame) => ({
   height,
   maxValue: top,
   noOfSections: 2,
+  yAxisExtraHeight: HEADROOM,
   hideAxesAndRules: true,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
@@ -23,11 +24,11 @@ const bare = ({ width, height, top }: Frame) => ({
   disableScroll: true,
 });
 
-function Layer({ frame, children }: { frame: Frame; children: ReactNode }) {
+function Layer({ frame, left = 0, children }: { frame: Frame; left?: number; children: ReactNode }) {
   return (
     <View
       className="pointer-events-none absolute overflow-hidden"
-      style={{ top: -HEADROOM, width: frame.width, height: frame.height + HEADROOM + 4 }}
+      style={{ top: -HEADROOM, left, width: frame.width - left, height: frame.height + HEADROOM + 4 }}
     >
       {children}
     </View>
@@ -57,13 +58,14 @@ export function Bars({ frame, buckets }: { frame: Frame; buckets: readonly Part[
     }),
   );
   return (
-    <Layer frame={frame}>
+    // The layer is moved instead of using initialSpacing, which the web applies twice.
+    <Layer frame={frame} left={gap / 2}>
       <BarChart
         {...bare(frame)}
         disablePress
         stackData={stackData}
         barWidth={(frame.slot - gap - PAIR_GAP * (perBucket - 1)) / perBucket}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         barBorderRadius={2}
       />
     </Layer>
@@ -87,7 +89,7 @@ export function Line({
   if (!first) return null;
   const data = points.map(({ value, index }, at) => ({
     value,
-    spacing: ((points[at + 1]?.index ?? index) - index) * frame.slot,
+    spacing: ((points[at + 1]?.index ?? index + 1) - index) * frame.slot,
   }));
   return (
     <Layer frame={frame}>

@@ -1,6 +1,8 @@
 import { monthlySeries } from '@hub/domain/progress/series';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/shared/useFormat';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
 import { ChartCard, type ChartScope } from './ChartCard';
 import { Bars } from './Marks';
 import { Plot } from './Plot';
@@ -11,6 +13,13 @@ export function SubsChart({ sessions, discipline, lastDate }: ChartScope) {
   const { t } = useTranslation();
   const format = useFormat();
   const months = monthlySeries(sessions, lastDate, MONTHS);
+  if (months.every(({ subsFor, subsAgainst }) => subsFor + subsAgainst === 0)) {
+    return (
+      <Card title={t('progress.chart.subs')}>
+        <Text variant="caption">{t('progress.chart.noSubs')}</Text>
+      </Card>
+    );
+  }
   return (
     <ChartCard
       title={t('progress.chart.subs')}

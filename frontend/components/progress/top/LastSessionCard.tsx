@@ -19,7 +19,8 @@ export const LastSessionCard = memo(function LastSessionCard({ session }: { sess
   const day = daysAgo === 0 || daysAgo === 1 ? wording.ago(daysAgo) : wording.date(session.date);
   const rounds = session.roundCount > 0 ? [t('progress.rounds', { count: session.roundCount })] : [];
   return (
-    <View className="flex-row items-center rounded-md bg-card pr-4">
+    // Repeat stands on the left, because the floating button opens over this card's right end.
+    <View className="flex-row-reverse items-center rounded-md bg-card pl-4">
       <Touchable
         role="link"
         onPress={() => router.push(`/session/${session.id}`)}
