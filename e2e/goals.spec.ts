@@ -53,7 +53,7 @@ test('a mastery goal needs a technique, and is met by a level set by hand', asyn
   await expect(shown(page, 'Fill this in.')).toBeVisible();
   await button(page, /Pick a technique/).click();
   await page.getByRole('dialog').getByRole('textbox').fill('rnc');
-  await page.getByRole('dialog').getByText('Rear naked choke').click();
+  await page.getByRole('dialog').getByText('Rear naked choke', { exact: true }).click();
   await button(page, 'Save').click();
   await expect(button(page, /^Rear naked choke to level 3/)).toContainText('0 of 3');
 

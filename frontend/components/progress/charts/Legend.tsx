@@ -5,7 +5,7 @@ import { Text } from '../../ui/Text';
 export interface LegendEntry {
   label: string;
   tone: Tone;
-  mark?: 'line' | 'dashes';
+  mark?: keyof typeof MARKS;
   opacity?: number;
 }
 
