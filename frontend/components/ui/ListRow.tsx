@@ -13,6 +13,8 @@ interface Props {
   trailing?: ReactNode;
   /** Controls of their own, beside the row. */
   actions?: ReactNode;
+  /** Makes the row a checkbox for screen readers. */
+  checked?: boolean;
   onPress?(): void;
   className?: string;
 }
@@ -26,6 +28,7 @@ export function ListRow({
   leading,
   trailing,
   actions,
+  checked,
   onPress,
   className = '',
 }: Props) {
@@ -42,7 +45,12 @@ export function ListRow({
   return (
     <View className={`min-h-[56px] flex-row items-center rounded-md bg-card ${className}`}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} className={`self-stretch ${BODY}`}>
+        <Touchable
+          role={checked === undefined ? 'button' : 'checkbox'}
+          aria-checked={checked}
+          onPress={() => onPress()}
+          className={`self-stretch ${BODY}`}
+        >
           {body}
         </Touchable>
       ) : (

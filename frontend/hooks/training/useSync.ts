@@ -1,6 +1,7 @@
 import type { RecordType } from '@hub/domain/sync/vocabulary';
-import { syncStateOf } from '@/services/sync/localRecord';
-import { useLogStore } from '@/store/log';
+import { useMemo } from 'react';
+import { syncStateOf, type LocalRecord } from '@/services/sync/localRecord';
+import { useLogStore, type LogState } from '@/store/log';
 import { useSyncStore } from '@/store/sync';
 
 export { syncStateOf } from '@/services/sync/localRecord';
@@ -21,9 +22,17 @@ export const useSyncState = (type: RecordType, id: string) =>
     return record && syncStateOf(record);
   });
 
+const allOf = (records: LogState['records']) =>
+  Object.values(records).flatMap((ofType): LocalRecord[] => [...ofType.values()]);
+
 export const useUnsentCount = () =>
-  useLogStore((state) =>
-    Object.values(state.records)
-      .flatMap((records) => [...records.values()])
-      .reduce((count, record) => count + Math.sign(record.unsent.length), 0),
+  useLogStore((state) => allOf(state.records).filter(({ unsent }) => unsent.length > 0).length);
+
+/** The records in conflict, and those that the server refused. */
+export function useRecordsToReview(): LocalRecord[] {
+  const records = useLogStore((state) => state.records);
+  return useMemo(
+    () => allOf(records).filter((record) => ['conflict', 'refused'].includes(syncStateOf(record))),
+    [records],
   );
+}
