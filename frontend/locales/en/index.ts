@@ -2,8 +2,10 @@ import catalogue from '@hub/domain/learn/text/en/titles.json';
 import account from './account.json';
 import common from './common.json';
 import errors from './errors.json';
+import history from './history.json';
 import names from './names.json';
 import progress from './progress.json';
+import review from './review.json';
 import sync from './sync.json';
 import tidy from './tidy.json';
 import training from './training.json';
@@ -13,8 +15,10 @@ export const english = {
   catalogue,
   common,
   errors,
+  history,
   names,
   progress,
+  review,
   sync,
   tidy,
   training,

@@ -1,0 +1,54 @@
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  id: string;
+  onDelete(id: string): void;
+  /** `isSwiped` is for ignoring the click that ends a swipe made with a mouse. */
+  children(isSwiped: boolean): ReactNode;
+}
+
+/** A swipe to the left uncovers a delete button. */
+export function SwipeToDelete({ id, onDelete, children }: Props) {
+  const { t } = useTranslation();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+  // New handlers would make the library rebuild its gestures each time the list reuses this row.
+  const handlers = useMemo(
+    () => ({ onSwipeableOpenStartDrag: () => setIsSwiped(true), onSwipeableClose: () => setIsSwiped(false) }),
+    [],
+  );
+
+  // A reused row must not stay open over another session.
+  const shownId = useRef(id);
+  useEffect(() => {
+    if (shownId.current !== id && isSwiped) {
+      swipeable.current?.reset();
+      setIsSwiped(false);
+    }
+    shownId.current = id;
+  }, [id, isSwiped]);
+
+  const action = () => (
+    <View className="w-24 pl-2">
+      {isSwiped && (
+        <Touchable onPress={() => onDelete(id)} className="flex-1 items-center justify-center gap-1 rounded-md bg-warm">
+          <Icon name="trash-outline" tone="page" />
+          <Text variant="label" tone="page" className="font-bold">
+            {t('common.delete')}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+  return (
+    <Swipeable ref={swipeable} renderRightActions={action} overshootRight={false} {...handlers}>
+      {children(isSwiped)}
+    </Swipeable>
+  );
+}

@@ -1,0 +1,28 @@
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showFailure } from '../shared/failures';
+import { showToast } from '../shared/useToast';
+import { deleteRecord } from '../training/useLog';
+
+/** Deletes a session and offers to undo it. Resolves with whether it did. Stable, so that rows stay memoised. */
+export function useDeleteSession() {
+  const { t } = useTranslation();
+  const running = useRef(false);
+  return useCallback(
+    async (id: string): Promise<boolean> => {
+      if (running.current) return false;
+      running.current = true;
+      try {
+        const undo = await deleteRecord('session', id);
+        showToast({ message: t('history.deleted'), action: { label: t('common.undo'), run: undo } });
+        return true;
+      } catch (failure) {
+        showFailure(failure);
+        return false;
+      } finally {
+        running.current = false;
+      }
+    },
+    [t],
+  );
+}
