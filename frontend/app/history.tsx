@@ -1,3 +1,5 @@
 import { logScreen } from '@/components/shell/logScreen';
 
-export default logScreen(async () => (await import('@/components/history/PastSessionsScreen')).PastSessionsScreen);
+export default logScreen(
+  async () => (await import('@/components/history/PastSessionsScreen')).PastSessionsScreen,
+);

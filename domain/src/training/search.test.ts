@@ -9,7 +9,12 @@ const triangle = starterId('triangle');
 const choke = techniques.find(({ aliases }) => aliases.includes('RNC'))!.id;
 const sessions = [
   { date: '2027-01-04', giType: 'gi', notes: 'Tight HIPS (left side)', techniqueIds: [triangle] },
-  { date: '2027-01-03', giType: 'nogi', kind: 'open_mat', rounds: [{ partnerName: 'João', subsFor: [choke] }] },
+  {
+    date: '2027-01-03',
+    giType: 'nogi',
+    kind: 'open_mat',
+    rounds: [{ partnerName: 'João', subsFor: [choke] }],
+  },
   { date: '2027-01-02', discipline: 'judo', rounds: [{ partnerName: 'Ana B', subsAgainst: [triangle] }] },
 ].map((fields) => sessionContentSchema.parse({ durationMin: 60, ...fields }));
 

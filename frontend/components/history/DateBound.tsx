@@ -26,7 +26,16 @@ export function DateBound({ label, value, onChange, error }: Props) {
     if (date) onChange(date);
   }
 
-  if (value) return <DateField label={label} value={typed ?? value} onChange={change} error={error} autoOpen={typed !== null} />;
+  if (value)
+    return (
+      <DateField
+        label={label}
+        value={typed ?? value}
+        onChange={change}
+        error={error}
+        autoOpen={typed !== null}
+      />
+    );
   return (
     <Field label={label}>
       <Chip

@@ -1,4 +1,4 @@
-import { RANGES } from '@hub/domain/progress/periods';
+import { RANGES, type Range } from '@hub/domain/progress/periods';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ export const FilterStrip = memo(function FilterStrip({ filter, chips, withRange,
   return (
     <>
       {withRange && (
-        <Segmented
+        <Segmented<Range>
           label={t('history.range.label')}
           hideLabel
           options={RANGES}

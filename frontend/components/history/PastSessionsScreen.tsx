@@ -58,7 +58,11 @@ function PastSessions({ preset }: { preset: HistoryFilter }) {
           <IconButton
             icon="options-outline"
             tone={chips.length > 0 ? 'page' : 'text'}
-            label={chips.length > 0 ? t('history.filters.inUse', { count: chips.length }) : t('history.filters.title')}
+            label={
+              chips.length > 0
+                ? t('history.filters.inUse', { count: chips.length })
+                : t('history.filters.title')
+            }
             onPress={() => setIsFiltering(true)}
             className={chips.length > 0 ? 'bg-accent' : 'bg-raised'}
           />
@@ -69,7 +73,9 @@ function PastSessions({ preset }: { preset: HistoryFilter }) {
   const listHeader = (
     <View className="gap-2 px-4">
       <ReviewLink />
-      {!isLogEmpty && <FilterStrip filter={filter} chips={chips} withRange={!calendar} onChange={search.setFilter} />}
+      {!isLogEmpty && (
+        <FilterStrip filter={filter} chips={chips} withRange={!calendar} onChange={search.setFilter} />
+      )}
       {calendar && <MonthCalendar page={calendar} onChange={search.setCalendar} sessions={search.found} />}
       {listed.length > 0 && (
         <View aria-live="polite" className={calendar ? 'py-2' : 'pt-2'}>

@@ -28,7 +28,11 @@ export function SessionFacts({ session }: { session: SessionContent }) {
   const { titleOf } = useTechniques();
   const { discipline, giType, kind, durationMin, intensity, techniqueIds, rounds, notes } = session;
   const subs = subsScore(session);
-  const traits = [t(`names.discipline.${discipline}`), giType && t(`names.giType.${giType}`), t(`names.kind.${kind}`)];
+  const traits = [
+    t(`names.discipline.${discipline}`),
+    giType && t(`names.giType.${giType}`),
+    t(`names.kind.${kind}`),
+  ];
   return (
     <View className="gap-4">
       <Text tone="muted" className="-mt-2">
@@ -38,7 +42,11 @@ export function SessionFacts({ session }: { session: SessionContent }) {
         <Tile label={t('history.session.minutes')} value={String(durationMin)} tone="text" />
         <Tile label={t('history.figures.points')} value={`+${sessionPoints(durationMin)}`} tone="accent" />
         {intensity !== null && (
-          <Tile label={t('history.figures.intensity')} value={`${intensity}/${SESSION_LIMITS.intensity}`} tone="second" />
+          <Tile
+            label={t('history.figures.intensity')}
+            value={`${intensity}/${SESSION_LIMITS.intensity}`}
+            tone="second"
+          />
         )}
         {subs && <Tile label={t('history.figures.subsForAgainst')} value={subs} tone="warm" />}
       </View>
@@ -71,7 +79,9 @@ export function SessionFacts({ session }: { session: SessionContent }) {
           </Card>
         </Section>
       )}
-      {techniqueIds.length + rounds.length + notes.length === 0 && <Text tone="muted">{t('history.session.bare')}</Text>}
+      {techniqueIds.length + rounds.length + notes.length === 0 && (
+        <Text tone="muted">{t('history.session.bare')}</Text>
+      )}
     </View>
   );
 }

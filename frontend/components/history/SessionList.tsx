@@ -45,7 +45,11 @@ export function SessionList({ search: { listed, terms, query, filter, calendar }
 
   const renderRow = useCallback(
     ({ item }: { item: HistoryRow }) =>
-      isHeading(item) ? <Month heading={item} /> : <SessionCard session={item} terms={terms} onDelete={deleteSession} />,
+      isHeading(item) ? (
+        <Month heading={item} />
+      ) : (
+        <SessionCard session={item} terms={terms} onDelete={deleteSession} />
+      ),
     [terms, deleteSession],
   );
   return (

@@ -56,7 +56,12 @@ export function SessionScreen() {
         onPress={() => router.push(`/log?repeat=${id}`)}
         className="flex-1"
       />
-      <Button icon="create-outline" label={t('common.edit')} onPress={() => router.push(`/log?edit=${id}`)} className="flex-1" />
+      <Button
+        icon="create-outline"
+        label={t('common.edit')}
+        onPress={() => router.push(`/log?edit=${id}`)}
+        className="flex-1"
+      />
     </View>
   );
   return (

@@ -37,7 +37,10 @@ export function SwipeToDelete({ id, onDelete, children }: Props) {
   const action = () => (
     <View className="w-24 pl-2">
       {isSwiped && (
-        <Touchable onPress={() => onDelete(id)} className="flex-1 items-center justify-center gap-1 rounded-md bg-warm">
+        <Touchable
+          onPress={() => onDelete(id)}
+          className="flex-1 items-center justify-center gap-1 rounded-md bg-warm"
+        >
           <Icon name="trash-outline" tone="page" />
           <Text variant="label" tone="page" className="font-bold">
             {t('common.delete')}

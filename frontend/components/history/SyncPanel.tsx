@@ -19,9 +19,15 @@ export function SyncPanel({ record, changedAt }: { record: LocalRecord; changedA
       <SyncMark state={state} />
       {state === 'refused' ? <Refusal record={record} /> : <Text>{t(`history.session.state.${state}`)}</Text>}
       {state === 'conflict' && (
-        <Button variant="danger" label={t('history.session.compare')} onPress={() => router.push('/review')} />
+        <Button
+          variant="danger"
+          label={t('history.session.compare')}
+          onPress={() => router.push('/review')}
+        />
       )}
-      <Text variant="caption">{t('history.session.lastChanged', { moment: format.moment(changedAt, 'medium') })}</Text>
+      <Text variant="caption">
+        {t('history.session.lastChanged', { moment: format.moment(changedAt, 'medium') })}
+      </Text>
     </Card>
   );
 }

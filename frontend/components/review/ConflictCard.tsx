@@ -75,7 +75,10 @@ export function ConflictCard({ record }: { record: WritableRecord }) {
         <DifferenceRow key={difference.label} difference={difference} names={names} />
       ))}
       {shared.length > 0 && (
-        <SharedFacts title={living.length > 1 ? t('review.same') : t('review.copy', { name: names[0] })} facts={shared} />
+        <SharedFacts
+          title={living.length > 1 ? t('review.same') : t('review.copy', { name: names[0] })}
+          facts={shared}
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
         {copies.map((copy, index) => (

@@ -7,7 +7,13 @@ import { Text } from '../ui/Text';
 const MOST_IN_A_COLUMN = 160;
 
 /** One field in every copy. `names` are the copies' letters. */
-export function DifferenceRow({ difference: { label, copies }, names }: { difference: Difference; names: string[] }) {
+export function DifferenceRow({
+  difference: { label, copies },
+  names,
+}: {
+  difference: Difference;
+  names: string[];
+}) {
   const { t } = useTranslation();
   const isStacked =
     copies.length > 2 ||

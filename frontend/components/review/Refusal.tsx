@@ -14,7 +14,13 @@ export function Refusal({ record: { type, id, refusal: code } }: { record: Local
   return (
     <>
       <Text>{t('review.refused.message', { reason })}</Text>
-      <Button variant="tonal" icon="refresh" label={t('common.retry')} busy={retry.busy} onPress={retry.run} />
+      <Button
+        variant="tonal"
+        icon="refresh"
+        label={t('common.retry')}
+        busy={retry.busy}
+        onPress={retry.run}
+      />
     </>
   );
 }

@@ -21,7 +21,11 @@ export function RefusedCard({ record }: { record: WritableRecord }) {
       </Text>
       <Refusal record={record} />
       {record.type === 'session' && (
-        <Button variant="plain" label={t('review.refused.open')} onPress={() => router.push(`/session/${record.id}`)} />
+        <Button
+          variant="plain"
+          label={t('review.refused.open')}
+          onPress={() => router.push(`/session/${record.id}`)}
+        />
       )}
     </Card>
   );

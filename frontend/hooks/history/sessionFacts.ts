@@ -14,7 +14,11 @@ export function subsScore({ rounds }: SessionContent): string | null {
 }
 
 /** A card's line of techniques and partners. Those that the search found are set apart, and always fit. */
-export function namesLine(session: SessionContent, terms: readonly SearchTerm[], titleOf: (id: string) => string) {
+export function namesLine(
+  session: SessionContent,
+  terms: readonly SearchTerm[],
+  titleOf: (id: string) => string,
+) {
   const found: string[] = [];
   const rest: string[] = [];
   for (const id of new Set(techniquesNamedIn(session))) {

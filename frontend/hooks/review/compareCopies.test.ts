@@ -26,5 +26,8 @@ it('parts what differs from what is shared, and leaves out what no copy has', ()
   ];
   const { differences, shared } = compareCopies([copy('Armbar'), copy('Armbar', 'Kimura')]);
   expect(shared.map(({ label }) => label)).toEqual(['Duration']);
-  expect(differences[0]?.copies.map((lines) => lines.map(({ changed }) => changed))).toEqual([[''], ['', 'Kimura']]);
+  expect(differences[0]?.copies.map((lines) => lines.map(({ changed }) => changed))).toEqual([
+    [''],
+    ['', 'Kimura'],
+  ]);
 });

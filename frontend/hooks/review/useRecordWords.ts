@@ -78,7 +78,11 @@ export function useRecordWords(): (type: WritableType, copy: Lineage) => RecordW
     }),
     rating: ({ techniqueId, level, date }) => ({
       title: titleOf(techniqueId),
-      facts: [fact('technique', titleOf(techniqueId)), fact('level', format.number(level)), fact('date', format.date(date))],
+      facts: [
+        fact('technique', titleOf(techniqueId)),
+        fact('level', format.number(level)),
+        fact('date', format.date(date)),
+      ],
     }),
     goal: (goal) => ({
       title: `${t(`review.metrics.${goal.metric}`)} · ${format.date(goal.deadline)}`,
