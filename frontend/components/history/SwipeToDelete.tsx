@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+// Not ReanimatedSwipeable: in the exported web app it throws a WorkletsError as it mounts.
+import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,13 +17,8 @@ interface Props {
 /** A swipe to the left uncovers a delete button. */
 export function SwipeToDelete({ id, onDelete, children }: Props) {
   const { t } = useTranslation();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const swipeable = useRef<Swipeable>(null);
   const [isSwiped, setIsSwiped] = useState(false);
-  // New handlers would make the library rebuild its gestures each time the list reuses this row.
-  const handlers = useMemo(
-    () => ({ onSwipeableOpenStartDrag: () => setIsSwiped(true), onSwipeableClose: () => setIsSwiped(false) }),
-    [],
-  );
 
   // A reused row must not stay open over another session.
   const shownId = useRef(id);
@@ -50,7 +46,13 @@ export function SwipeToDelete({ id, onDelete, children }: Props) {
     </View>
   );
   return (
-    <Swipeable ref={swipeable} renderRightActions={action} overshootRight={false} {...handlers}>
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={action}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
       {children(isSwiped)}
     </Swipeable>
   );
