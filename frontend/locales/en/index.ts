@@ -3,6 +3,7 @@ import account from './account.json';
 import common from './common.json';
 import errors from './errors.json';
 import history from './history.json';
+import live from './live.json';
 import names from './names.json';
 import progress from './progress.json';
 import review from './review.json';
@@ -16,6 +17,7 @@ export const english = {
   common,
   errors,
   history,
+  live,
   names,
   progress,
   review,

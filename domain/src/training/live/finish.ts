@@ -6,7 +6,7 @@ import { phaseEndsAt, stopTimer } from './timer';
 
 export type LiveResult = Pick<SessionContent, 'date' | 'durationMin' | 'discipline' | 'rounds'>;
 
-const toMinutes = (ms: number) =>
+export const toMinutes = (ms: number) =>
   Math.min(SESSION_LIMITS.minutes, Math.max(1, Math.round(ms / MS_PER_MINUTE)));
 
 /** Pauses count as mat time. For a forgotten session this is a guess: up to the end of its last known round. */

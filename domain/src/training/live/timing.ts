@@ -27,9 +27,6 @@ export function usualTiming(discipline: Discipline): Timing {
   return minutesOn(discipline === 'judo' ? 4 : 5, 60);
 }
 
-export const sameTiming = (a: Timing, b: Timing): boolean =>
-  a.roundSec === b.roundSec && a.restSec === b.restSec;
-
 /** "4:05", or "1:04:05" from an hour up. */
 export function clockText(seconds: number): string {
   const twoDigits = (value: number) => String(value).padStart(2, '0');

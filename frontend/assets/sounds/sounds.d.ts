@@ -1,0 +1,4 @@
+declare module '*.wav' {
+  const asset: import('expo-av').AVPlaybackSource;
+  export default asset;
+}
