@@ -9,6 +9,8 @@ import { usePeriod } from '@/hooks/progress/usePeriod';
 import { useFormat } from '@/hooks/shared/useFormat';
 import { retryLoadingLog, useIsLogLoaded, useLogFailure, useLogSummary } from '@/hooks/training/useLog';
 import { useHasWholeLog } from '@/hooks/training/useSync';
+import { LiveCard } from '../live/LiveCard';
+import { LogNotices } from '../training/LogNotices';
 import { PageHeader } from '../ui/Headers';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -99,6 +101,8 @@ export function TrainScreen() {
       }
     >
       <TrainHeader summary={summary} />
+      <LiveCard />
+      <LogNotices />
       {failure ? (
         <ErrorState failure={failure} onRetry={retryLoadingLog} />
       ) : isKnown ? (

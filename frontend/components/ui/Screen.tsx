@@ -17,6 +17,8 @@ export interface ScreenProps {
   scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
+  /** The screen below a sheet is the page's main landmark already. */
+  inSheet?: boolean;
   children?: ReactNode;
 }
 
@@ -32,12 +34,13 @@ export function Screen({
   scroll = true,
   scrollProps,
   inTabs,
+  inSheet,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View
-      role="main"
+      role={inSheet ? undefined : 'main'}
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }}
     >

@@ -14,6 +14,7 @@ export function Sheet({ title, onClose, action, header, ...screen }: Props) {
   return (
     <Modal aria-label={title} onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
       <Screen
+        inSheet
         header={
           <>
             <ModalHeader title={title} onClose={onClose} action={action} />

@@ -7,6 +7,7 @@ import { dropDraft } from '@/store/drafts';
 import { deleteRecord, saveRecord } from '@/store/logActions';
 import { showToast } from '@/store/toast';
 import { goBack } from '@/utils/goBack';
+import { useAnnounceEarnings } from '../progress/useAnnounceEarnings';
 import { fieldErrorText } from '../shared/failures';
 import { useAction } from '../shared/useAction';
 import { useToday } from '../shared/useToday';
@@ -15,6 +16,7 @@ import { useRecord } from './useLog';
 /** Errors show from the first try to save, and each goes as soon as it is mended. */
 export function useSaveDraft({ id, parents, fields }: Draft, isChanged: boolean) {
   const { t } = useTranslation();
+  const announceEarnings = useAnnounceEarnings();
   const today = useToday();
   const savedDate = useRecord('session', id)?.heads[0]?.date ?? today;
   const latestDate = savedDate > today ? savedDate : today;
@@ -27,7 +29,8 @@ export function useSaveDraft({ id, parents, fields }: Draft, isChanged: boolean)
     if (!content) return setTried(true);
     if (isNew || isChanged) {
       await saveRecord({ type: 'session', id, content, parents });
-      showToast({ message: t('training.saved') });
+      if (isNew) announceEarnings(id);
+      else showToast({ message: t('training.saved') });
     }
     if (isNew) router.dismissTo('/');
     else goBack();

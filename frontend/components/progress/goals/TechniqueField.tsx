@@ -1,12 +1,9 @@
-import { searchTechniques } from '@hub/domain/learn/techniqueSearch';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTechniques } from '@/hooks/learn/useTechniques';
+import { TechniquePicker } from '../../training/TechniquePicker';
 import { Field, type FieldProps } from '../../ui/Field';
 import { ListRow } from '../../ui/ListRow';
-import { SearchField } from '../../ui/SearchField';
-import { Sheet } from '../../ui/Sheet';
-import { EmptyState } from '../../ui/States';
 
 interface Props extends FieldProps {
   value: string | null;
@@ -15,30 +12,16 @@ interface Props extends FieldProps {
 
 export function TechniqueField({ value, onChange, ...field }: Props) {
   const { t } = useTranslation();
-  const { list, titleOf } = useTechniques();
-  const [query, setQuery] = useState<string | null>(null);
-  const found = searchTechniques(list, query ?? '').slice(0, 30);
-  const pick = (id: string) => {
-    onChange(id);
-    setQuery(null);
-  };
+  const { titleOf } = useTechniques();
+  const [isPicking, setPicking] = useState(false);
   return (
     <Field {...field}>
       <ListRow
         title={value ? titleOf(value) : t('progress.goals.pickTechnique')}
-        onPress={() => setQuery('')}
+        onPress={() => setPicking(true)}
       />
-      {query !== null && (
-        <Sheet
-          title={field.label}
-          onClose={() => setQuery(null)}
-          header={<SearchField label={t('progress.mastery.search')} value={query} onChange={setQuery} />}
-        >
-          {found.map(({ id, title }) => (
-            <ListRow key={id} title={title} onPress={() => pick(id)} />
-          ))}
-          {found.length === 0 && <EmptyState icon="search" title={t('common.noResults')} />}
-        </Sheet>
+      {isPicking && (
+        <TechniquePicker title={field.label} onPick={onChange} onClose={() => setPicking(false)} />
       )}
     </Field>
   );
