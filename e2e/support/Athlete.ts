@@ -12,14 +12,16 @@ export function record(type: string, content: object, id: string = randomUUID())
 
 /** An onboarded account on the real server. */
 export class Athlete {
-  readonly email = `${randomUUID()}@example.com`;
   userId = '';
   private token = '';
 
-  constructor(private readonly url: string) {}
+  constructor(
+    private readonly url: string,
+    readonly email = `${randomUUID()}@example.com`,
+  ) {}
 
-  static async register(url: string, profile: object = {}) {
-    const athlete = new Athlete(url);
+  static async register(url: string, profile: object = {}, email?: string) {
+    const athlete = new Athlete(url, email);
     const { token, userId } = await athlete.api('POST', '/auth/register', {
       email: athlete.email,
       password: PASSWORD,
