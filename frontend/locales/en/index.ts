@@ -10,6 +10,7 @@ import review from './review.json';
 import sync from './sync.json';
 import tidy from './tidy.json';
 import training from './training.json';
+import transfer from './transfer.json';
 
 export const english = {
   account,
@@ -24,4 +25,5 @@ export const english = {
   sync,
   tidy,
   training,
+  transfer,
 };

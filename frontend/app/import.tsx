@@ -1,0 +1,3 @@
+import { logScreen } from '@/components/shell/logScreen';
+
+export default logScreen(async () => (await import('@/components/transfer/ImportScreen')).ImportScreen);
