@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { useDeleteSession } from '@/hooks/history/useDeleteSession';
 import type { SessionSearch } from '@/hooks/history/useSessionSearch';
 import { useFormat } from '@/hooks/shared/useFormat';
 import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
 import { SessionCard } from './SessionCard';
 import { TallyText } from './TallyText';
 
@@ -54,7 +55,7 @@ export function SessionList({ search: { listed, terms, query, filter, calendar }
   );
   return (
     <GestureHandlerRootView>
-      <FlashList
+      <VirtualList
         ref={list}
         data={rows}
         renderItem={renderRow}

@@ -4,7 +4,7 @@ import type { Difference } from '@/hooks/review/compareCopies';
 import { Text } from '../ui/Text';
 
 /** Longer than this, a value is easier to read across the card than in half of it. */
-const MOST_IN_A_COLUMN = 160;
+const MOST_IN_A_COLUMN = 40;
 
 /** One field in every copy. `names` are the copies' letters. */
 export function DifferenceRow({

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { VirtualList } from '../ui/VirtualList';
 import { EmptyState } from '../ui/States';
 
 interface Props<Item> {
@@ -16,7 +16,7 @@ export function RowList<Item>({ items, keyOf, rowOf }: Props<Item>) {
   if (items.length === 0)
     return <EmptyState icon="search" title={t('common.noResults')} message={t('tidy.tryOther')} />;
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"

@@ -84,7 +84,7 @@ export function SubsField({ side, value, earlierIds, onChange }: Props) {
               tone={TONES[side]}
               icon="close"
               label={subsText(id, count)}
-              aria-label={t('common.removeItem', { name: subsText(id, 1) })}
+              aria-label={t('common.removeItem', { name: subsText(id, count) })}
               onPress={() => takeOne(id)}
             />
           ))}

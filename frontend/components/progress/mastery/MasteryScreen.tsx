@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMasteryRows, type TechniqueStanding } from '@/hooks/progress/useMasteryRows';
@@ -8,6 +7,7 @@ import { SearchField } from '../../ui/SearchField';
 import { EmptyState } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { VirtualList } from '../../ui/VirtualList';
 import { MasteryFacts } from './MasteryFacts';
 import { RatingSheet } from './RatingSheet';
 
@@ -26,7 +26,7 @@ export function MasteryScreen() {
         </>
       }
     >
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ technique }) => technique.id}
         keyboardShouldPersistTaps="handled"
