@@ -30,3 +30,14 @@ test('check 1: a fresh account is asked to log its first session', async ({ page
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
+
+test('a weight typed as 82,3 is 82.3 kg', async ({ athlete, page }) => {
+  await athlete.open(page, '/settings');
+  await button(page, /^Test Athlete/).click();
+  await page.getByLabel('Weight (kg)').fill('82,3');
+  await button(page, 'Close').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  expect(await athlete.api('GET', '/me')).toMatchObject({ weightKg: 82.3 });
+});

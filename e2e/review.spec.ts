@@ -111,13 +111,11 @@ test('a refused session says why, and can be sent again', async ({ athlete, page
   await athlete.seed([seeded]);
   await athlete.open(page, `/session/${seeded.id}`);
   // Spoils the edit on its way, so that the real server refuses it.
-  await page
-    .context()
-    .route('**/api/sync', (route) =>
-      route.continue({
-        postData: route.request().postData()?.replace('"durationMin":90', '"durationMin":900'),
-      }),
-    );
+  await page.context().route('**/api/sessions/*', (route) =>
+    route.continue({
+      postData: route.request().postData()?.replace('"durationMin":90', '"durationMin":900'),
+    }),
+  );
   await editNotes(page, 'Second thoughts');
   await expect(shown(page, /Something in it is not valid/)).toBeVisible();
   await page.context().unrouteAll();
