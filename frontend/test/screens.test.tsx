@@ -100,4 +100,18 @@ describe('a signed-in athlete with no network', () => {
     await press('Pause');
     expect(await screen.findByText('Round 1 paused')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['/settings', 'First day of the week'],
+    ['/edit-profile', 'Home city'],
+    ['/badges', 'Badges & points'],
+    ['/goals', 'Goals'],
+    ['/journey', 'Journey'],
+    ['/mastery', 'Mastery'],
+    ['/sparring', 'Sparring'],
+  ])('opens %s', async (path, text) => {
+    openApp(path);
+    expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+    expect(screen).toHavePathname(path);
+  });
 });
