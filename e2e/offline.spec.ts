@@ -51,6 +51,18 @@ test('check 3: a session logged offline is saved, and syncs on reconnect', async
 test.describe('with requests intercepted', () => {
   test.use({ serviceWorkers: 'block' });
 
+  test("a Wi-Fi sign-in page is not taken for the server's answer", async ({ athlete, page }) => {
+    await athlete.open(page);
+    await expect(figure(page, 'streak')).toHaveText('0');
+    await page.route('**/api/**', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<p>Accept the terms' }),
+    );
+    await logUsualSession(page);
+    await expect(shown(page, /^Server unreachable/)).toBeVisible();
+    await page.unrouteAll();
+    await expect.poll(() => athlete.stored()).toHaveLength(1);
+  });
+
   test('a lost reply to a refresh signs nobody out', async ({ athlete, page }) => {
     await athlete.open(page);
     await expect(figure(page, 'streak')).toHaveText('0');

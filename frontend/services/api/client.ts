@@ -12,18 +12,22 @@ const TIMEOUT_MS = 30_000;
 export type Api = <Reply>(request: AxiosRequestConfig) => Promise<Reply>;
 
 const signedOut = () => new ApiError(401, { code: 'signed_out', message: 'Not signed in' });
+const unreachable = (message: string) => new ApiError(null, { code: 'unreachable', message });
 const isUnauthorized = (error: unknown) => error instanceof ApiError && error.status === 401;
 
 /** A request with no token. Rejects with an ApiError. */
 export const anonymousApi: Api = async <Reply>(request: AxiosRequestConfig) => {
   try {
-    return (await axios.request<Reply>({ baseURL: API_URL, timeout: TIMEOUT_MS, ...request })).data;
+    const reply = await axios.request<Reply>({ baseURL: API_URL, timeout: TIMEOUT_MS, ...request });
+    if (String(reply.headers['content-type']).startsWith('text/html'))
+      throw unreachable('Answered by a web page');
+    return reply.data;
   } catch (error) {
     if (!axios.isAxiosError<Partial<ApiErrorBody> | undefined>(error)) throw error;
     const { status, data } = error.response ?? {};
     // An answer that is not ours comes from a proxy or a Wi-Fi sign-in page, and proves nothing.
     if (status && data?.code) throw new ApiError(status, { message: '', ...data, code: data.code });
-    throw new ApiError(null, { code: 'unreachable', message: error.message });
+    throw unreachable(error.message);
   }
 };
 
