@@ -141,3 +141,17 @@ for (const [timezoneId, moment] of [
     await expect.poll(() => athlete.stored()).toMatchObject([{ date: '2026-12-18' }]);
   });
 }
+
+test("an abandoned draft does not lend its date to a later day's class", async ({ athlete, page }) => {
+  await eveningOf(page, '2027-01-02');
+  await athlete.open(page, '/log');
+  await radio(page, '45 min').click();
+  await button(page, 'Close').click();
+  await expect(button(page, /^Unsaved session/)).toBeVisible();
+  await eveningOf(page, '2027-01-05');
+  await page.reload();
+  await button(page, 'Log session').click();
+  await button(page, 'Save session').click();
+  await expect.poll(() => athlete.stored()).toMatchObject([{ date: '2027-01-05' }]);
+  await expect(button(page, /^Unsaved session/)).toBeVisible();
+});

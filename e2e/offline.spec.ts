@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { Athlete, PASSWORD, TOKENS_KEY } from './support/Athlete';
 import { expect, test } from './support/fixtures';
 import { figure } from './support/progress';
-import { button, shown, whenInstalled } from './support/screen';
+import { button, radio, shown, whenInstalled } from './support/screen';
 import { RunningServer } from './support/server';
 
 async function logUsualSession(page: Page, expectedCount = 1) {
@@ -140,6 +140,9 @@ test('an account that a restored server lacks is offered its earlier log', async
     await page.goto(first.url);
     await signIn(page, athlete);
     await logUsualSession(page);
+    await button(page, 'Log session').click();
+    await radio(page, '45 min').click();
+    await button(page, 'Close').click();
     await first.stop();
     second.url = first.url;
     await second.start();
@@ -152,6 +155,7 @@ test('an account that a restored server lacks is offered its earlier log', async
     await page.getByLabel('Name').fill('Ana');
     await button(page, 'Start training').click();
     await button(page, 'Bring it along').click();
+    await expect(button(page, /^Unsaved session/)).toBeVisible();
     await expect(figure(page, 'sessions')).toHaveText('1');
   } finally {
     await Promise.all([first.dispose(), second.dispose()]);

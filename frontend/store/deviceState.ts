@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { decodeStored, encodeStored } from '@/services/storage/format';
+import type { DeviceStorage } from '@/services/storage/types';
 import { currentWorkspace, type Workspace } from './workspace';
 
 const PREFIX = 'state/';
@@ -39,4 +40,12 @@ export async function setDeviceState(name: string, value: unknown): Promise<void
   await (value === undefined
     ? storage.remove(PREFIX + name)
     : storage.write([[PREFIX + name, encodeStored(value)]]));
+}
+
+/** Takes over the values in another account's storage, where this account has none of that name. */
+export async function adoptDeviceState(source: DeviceStorage): Promise<void> {
+  for (const [key, text] of await source.readPage(PREFIX, null, PAGE_SIZE)) {
+    const name = key.slice(PREFIX.length);
+    if (!(name in useDeviceStateStore.getState().values)) await setDeviceState(name, decodeStored(text));
+  }
 }

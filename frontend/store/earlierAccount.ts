@@ -5,6 +5,7 @@ import type { DeviceStorage } from '@/services/storage/types';
 import { withOwnEdit } from '@/services/sync/localRecord';
 import { Replica } from '@/services/sync/Replica';
 import { inBatches } from '@/utils/inBatches';
+import { adoptDeviceState } from './deviceState';
 import { requestSync } from './sync';
 import { currentWorkspace } from './workspace';
 
@@ -71,6 +72,7 @@ export async function bringEarlierLog(email: string, userId: string): Promise<vo
       })),
     );
   }
+  await using(userId, adoptDeviceState);
   requestSync();
   await discardEarlierLog(email, userId);
 }

@@ -70,13 +70,16 @@ export async function saveRecord<Type extends WritableType>(save: RecordSave<Typ
   await saveRecords([save]);
 }
 
-/** Resolves with a function that brings the record back whole. */
+/** Resolves with a function that brings the record back whole. `parents` are as in a save. */
 export async function deleteRecord<Type extends WritableType>(
   type: Type,
   id: string,
+  parents?: readonly Lineage[],
 ): Promise<() => Promise<void>> {
   const [content] = headsOf(type, id);
   if (!content) throw new Error(`No ${type} ${id} on this device`);
-  await saveRecord({ type, id, content, deleted: true });
-  return () => saveRecord({ type, id, content });
+  const [editId] = await saveRecords([{ type, id, content, deleted: true, parents }]);
+  // The undo replaces this delete alone, and not an edit that arrives in between.
+  const deletion = headsOf(type, id).filter((head) => head.editId === editId);
+  return () => saveRecord({ type, id, content, parents: deletion });
 }

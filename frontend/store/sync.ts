@@ -78,3 +78,16 @@ export async function retryRefused(ref: RecordRef): Promise<void> {
   ]);
   requestSync();
 }
+
+/** Resolves once the first pull has ended, and rejects while the server is out of reach. */
+export const whenWholeLog = () =>
+  new Promise<void>((resolve, reject) => {
+    const check = ({ hasWholeLog, server }: SyncStatus) => {
+      if (!hasWholeLog && server === 'ok') return;
+      unsubscribe();
+      if (hasWholeLog) resolve();
+      else reject(new ApiError(null, { code: 'unreachable', message: 'The log has not arrived yet' }));
+    };
+    const unsubscribe = useSyncStore.subscribe(check);
+    check(useSyncStore.getState());
+  });

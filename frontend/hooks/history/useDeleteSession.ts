@@ -1,5 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dropDraft } from '@/store/drafts';
 import { showFailure } from '../shared/failures';
 import { showToast } from '../shared/useToast';
 import { deleteRecord } from '../training/useLog';
@@ -15,6 +16,7 @@ export function useDeleteSession() {
       try {
         const undo = await deleteRecord('session', id);
         showToast({ message: t('history.deleted'), action: { label: t('common.undo'), run: undo } });
+        await dropDraft(id);
         return true;
       } catch (failure) {
         showFailure(failure);

@@ -15,11 +15,18 @@ import { showFailure } from '../shared/failures';
 /** The editor's query parameters, each a session id. With none it resumes the latest draft or starts anew. */
 export type EditorTarget = { draft?: string; edit?: string; repeat?: string };
 
+// An older draft waits on the Train tab, so that two taps never log today's class on its date.
+const RESUMED_WITHIN_MS = 6 * 3_600_000;
+
 function storedDraft({ draft, edit, repeat }: EditorTarget): Draft | undefined {
   const drafts = draftsIn(useDeviceStateStore.getState().values);
   const id = draft ?? edit;
   if (id) return drafts.find((stored) => stored.id === id);
-  return repeat ? undefined : drafts.find(({ parents }) => parents.length === 0);
+  return repeat
+    ? undefined
+    : drafts.find(
+        ({ parents, changedAt }) => parents.length === 0 && Date.now() - changedAt < RESUMED_WITHIN_MS,
+      );
 }
 
 function freshDraft({ edit, repeat }: EditorTarget, discipline: Discipline): Draft | undefined {

@@ -6,6 +6,7 @@ import { localeWeekStart } from '@/services/platform/localeWeekStart';
 import type { LocalRecordOf } from '@/services/sync/localRecord';
 import { useLogStore } from '@/store/log';
 import { saveRecord } from '@/store/logActions';
+import { whenWholeLog } from '@/store/sync';
 
 export { loadAccount as retryLoadingLog } from '@/store/account';
 export { deleteRecord, headsToEdit, saveRecord, saveRecords, type RecordSave } from '@/store/logActions';
@@ -33,12 +34,15 @@ export const useRecord = <Type extends RecordType>(type: Type, id: string): Loca
 
 export const useTrainingSettings = () => useLogStore((state) => state.settings);
 
-export const changeTrainingSettings = (change: Partial<TrainingSettings>) =>
-  saveRecord({
+export async function changeTrainingSettings(change: Partial<TrainingSettings>): Promise<void> {
+  // On a new device, the defaults would overwrite settings that have yet to arrive.
+  if (!useLogStore.getState().records.settings.has(SETTINGS_ID)) await whenWholeLog();
+  await saveRecord({
     type: 'settings',
     id: SETTINGS_ID,
     content: { ...useLogStore.getState().settings, ...change },
   });
+}
 
 const LOCALE_WEEK_START = localeWeekStart();
 

@@ -38,7 +38,7 @@ export function useSaveDraft({ id, parents, fields }: Draft, isChanged: boolean)
   });
 
   const remove = useAction(async () => {
-    const undo = await deleteRecord('session', id);
+    const undo = await deleteRecord('session', id, parents);
     showToast({ message: t('training.deleted'), action: { label: t('common.undo'), run: undo } });
     router.dismissTo('/');
     await dropDraft(id);
