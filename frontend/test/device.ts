@@ -1,6 +1,8 @@
 // Only what needs a phone is faked. Routes, screens, stores and storage code are the real ones.
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
+// That set-up also swaps FlashList for an export that this version lacks.
+jest.doMock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
