@@ -155,3 +155,16 @@ test("an abandoned draft does not lend its date to a later day's class", async (
   await expect.poll(() => athlete.stored()).toMatchObject([{ date: '2027-01-05' }]);
   await expect(button(page, /^Unsaved session/)).toBeVisible();
 });
+
+test('deleting from the editor returns to Train, and can be undone', async ({ athlete, page }) => {
+  const past = session('2026-12-01', { notes: 'Old' });
+  await athlete.seed([past]);
+  await athlete.open(page, `/session/${past.id}`);
+  await button(page, /^Edit/).click();
+  await expect(page.getByLabel('Notes')).toHaveValue('Old');
+  await button(page, 'Delete session').click();
+  await expect(button(page, 'Log your first session')).toBeVisible();
+  await expect.poll(() => athlete.stored()).toEqual([]);
+  await button(page, 'Undo').click();
+  await expect.poll(() => athlete.stored()).toMatchObject([{ id: past.id, notes: 'Old' }]);
+});

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'reac
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { isHeading, withMonthHeadings, type HistoryRow, type MonthHeading } from '@/hooks/history/monthRows';
-import { useDeleteSession } from '@/hooks/history/useDeleteSession';
+import { useDeleteSession } from '@/hooks/training/useDeleteSession';
 import type { SessionSearch } from '@/hooks/history/useSessionSearch';
 import { useFormat } from '@/hooks/shared/useFormat';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDeleteSession } from '@/hooks/history/useDeleteSession';
+import { useDeleteSession } from '@/hooks/training/useDeleteSession';
 import { useAction } from '@/hooks/shared/useAction';
 import { useFormat } from '@/hooks/shared/useFormat';
 import { saveRecord, useRecord } from '@/hooks/training/useLog';

@@ -4,13 +4,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dropDraft } from '@/store/drafts';
-import { deleteRecord, saveRecord } from '@/store/logActions';
+import { saveRecord } from '@/store/logActions';
 import { showToast } from '@/store/toast';
 import { goBack } from '@/utils/goBack';
 import { useAnnounceEarnings } from '../progress/useAnnounceEarnings';
 import { fieldErrorText } from '../shared/failures';
 import { useAction } from '../shared/useAction';
 import { useToday } from '../shared/useToday';
+import { useDeleteSession } from './useDeleteSession';
 import { useRecord } from './useLog';
 
 /** Errors show from the first try to save, and each goes as soon as it is mended. */
@@ -37,11 +38,9 @@ export function useSaveDraft({ id, parents, fields }: Draft, isChanged: boolean)
     await dropDraft(id);
   });
 
+  const deleteSession = useDeleteSession();
   const remove = useAction(async () => {
-    const undo = await deleteRecord('session', id, parents);
-    showToast({ message: t('training.deleted'), action: { label: t('common.undo'), run: undo } });
-    router.dismissTo('/');
-    await dropDraft(id);
+    if (await deleteSession(id, parents)) router.dismissTo('/');
   });
 
   /** The error of a field such as `notes`, or the first one inside it, as in `rounds.2`. */
